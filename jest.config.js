@@ -1,0 +1,29 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Runs `*.test` on both platforms, and `*.android.test` or `*.ios.test` on that platform only. */
+function createPlatformProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    moduleNameMapper,
+    testMatch: ['<rootDir>/test/{adapters,screens,simulation}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+    transformIgnorePatterns: [
+      'node_modules/(?!(@?react-native|@?expo|@shopify|@nkzw|standard-navigation))',
+      'node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      moduleNameMapper,
+      testMatch: ['<rootDir>/test/{unit,services,build}/**/*.test.ts'],
+    },
+    createPlatformProject('android', 'ios'),
+    createPlatformProject('ios', 'android'),
+  ],
+};
