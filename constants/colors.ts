@@ -70,6 +70,5 @@ export const ACCENT_COLORS = [
   { name: 'Gold', value: '#A98307' },
   { name: 'Orange', value: '#D9661A' },
   { name: 'Pink', value: '#D6559A' },
-  { name: 'Slate', value: '#6F8291' },
 ] as const;
 export const ON_ACCENT_COLOR = '#FFFFFF';

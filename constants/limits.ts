@@ -9,3 +9,6 @@ export const MAX_TAG_NAME_LENGTH = 30;
 
 export const MAX_REPEAT_INTERVAL = 99;
 export const MAX_SNOOZE_MINUTES = 120;
+
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;

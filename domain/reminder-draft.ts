@@ -1,7 +1,32 @@
 import type { Reminder, ReminderDraft, RepeatPattern, RepeatRule } from '@/types/reminder';
-import { toLocalDate } from '@/utils/timezone';
+import type { Clock } from '@/types/settings';
+import { toInstant, toLocalDate, toWallClock } from '@/utils/timezone';
 
-import { getAnchoredRule } from './recurrence';
+import { proposeDueTime } from './quick-times';
+import { advanceToWeekday, getAnchoredRule } from './recurrence';
+
+export function createNewDraft({ now, timezone }: Clock): ReminderDraft {
+  return {
+    title: '',
+    notes: '',
+    dueAt: proposeDueTime(now, timezone),
+    categoryId: null,
+    icon: null,
+    color: null,
+    repeat: null,
+    tagNames: [],
+  };
+}
+
+/** Moves `dueAt` to the first listed day when `repeat` is a weekday rule. */
+export function alignDueTime(
+  dueAt: number,
+  repeat: RepeatPattern | null,
+  timezone: string,
+): number {
+  if (!repeat?.weekdays) return dueAt;
+  return toInstant(advanceToWeekday(toWallClock(dueAt, timezone), repeat.weekdays), timezone);
+}
 
 export function createBlankReminder(id: string, timezone: string, now: number): Reminder {
   return {

@@ -8,7 +8,7 @@ import {
   MAX_TAG_NAME_LENGTH,
   MAX_TITLE_LENGTH,
 } from '@/constants/limits';
-import type { RepeatFrequency } from '@/types/reminder';
+import type { ReminderDraft, RepeatFrequency, RepeatPattern } from '@/types/reminder';
 
 export const REPEAT_FREQUENCIES: RepeatFrequency[] = [
   'hourly',
@@ -56,20 +56,24 @@ export const categoryNameSchema = createTextSchema('Name', 1, MAX_CATEGORY_NAME_
 export const tagNameSchema = createTextSchema('A tag', 1, MAX_TAG_NAME_LENGTH);
 export const snoozeMinutesSchema = createIntegerSchema(1, MAX_SNOOZE_MINUTES);
 
-export const repeatPatternSchema = v.pipe(
-  v.object({
-    freq: v.picklist(REPEAT_FREQUENCIES, `Use one of: ${REPEAT_FREQUENCIES.join(', ')}`),
-    interval: createIntegerSchema(1, MAX_REPEAT_INTERVAL),
-    weekdays: v.pipe(
-      v.nullish(v.array(createIntegerSchema(0, 6))),
-      v.transform((weekdays) => weekdays ?? undefined),
-    ),
-  }),
+export const repeatPatternEntries = {
+  freq: v.picklist(REPEAT_FREQUENCIES, `Use one of: ${REPEAT_FREQUENCIES.join(', ')}`),
+  interval: createIntegerSchema(1, MAX_REPEAT_INTERVAL),
+  weekdays: v.optional(
+    v.pipe(v.array(createIntegerSchema(0, 6)), v.maxLength(7, 'List each day once')),
+  ),
+};
+
+export const WEEKDAYS_MESSAGE = 'Choose at least one day';
+
+export function hasValidWeekdays({ freq, weekdays = [] }: RepeatPattern): boolean {
+  return freq !== 'weekdays' || weekdays.length > 0;
+}
+
+const repeatPatternSchema = v.pipe(
+  v.object(repeatPatternEntries),
   v.forward(
-    v.check(
-      ({ freq, weekdays = [] }) => freq !== 'weekdays' || weekdays.length > 0,
-      'Choose at least one day',
-    ),
+    v.check((pattern) => hasValidWeekdays(pattern), WEEKDAYS_MESSAGE),
     ['weekdays'],
   ),
 );
@@ -99,4 +103,8 @@ export function toInvalidInput(issues: v.BaseIssue<unknown>[]): InvalidInput {
     errors[String(path.filter(({ type }) => type !== 'array').at(-1)?.key)] ??= message;
   }
   return { status: 'invalid', errors };
+}
+
+export function listDraftErrors(draft: ReminderDraft): FieldErrors {
+  return toInvalidInput(v.safeParse(draftInputSchema, draft).issues ?? []).errors;
 }

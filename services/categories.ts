@@ -19,6 +19,12 @@ export function listCategories({ database }: ServiceContext): Promise<Category[]
   return database.read(selectCategories);
 }
 
+export function checkCategoryAddition({ database }: ServiceContext): Promise<ProRequired | null> {
+  return database.read(async (connection) =>
+    checkCategoryLimit(connection, (await selectCategories(connection)).length),
+  );
+}
+
 /** Adds a category, or renames and recolors the one with `id`. */
 export async function saveCategory(
   context: ServiceContext,

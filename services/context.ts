@@ -1,6 +1,7 @@
 import type { Database } from '@/types/database';
 import type { ServiceDependencies } from '@/types/dependencies';
 import type { Alert } from '@/types/scheduler';
+import type { Clock } from '@/types/settings';
 import { createStore, type Store } from '@/utils/store';
 
 import { createReconcilerState, type AlertStatus, type ReconcilerState } from './alerts/state';
@@ -32,4 +33,8 @@ export function createServiceContext({
     alertStatus: createStore<AlertStatus | null>(null),
     openedAlert: createStore<Alert | null>(null),
   };
+}
+
+export function readClock(context: ServiceContext): Clock {
+  return { ...context.getRegionalSettings(), now: Date.now() };
 }

@@ -21,3 +21,7 @@ export interface RegionalSettings {
   /** 0 (Sunday) to 6. */
   firstWeekday: number;
 }
+
+export interface Clock extends RegionalSettings {
+  now: number;
+}

@@ -2,6 +2,7 @@
 const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
 /** Stroked letters have no Unicode decomposition. */
 const BASE_LETTERS: Record<string, string> = { Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H' };
+const MAX_QUOTE_LENGTH = 40;
 
 /**
  * Maps text that differs only by case to one key. Converting in both directions unifies "ß" with
@@ -25,4 +26,20 @@ export function normalizeForSearch(text: string): string {
 
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Changes ASCII only, so localized dates stay as the system wrote them in other scripts. */
+export function capitalizeText(text: string): string {
+  return text.replace(/^[a-z]/, (letter) => letter.toUpperCase());
+}
+
+/** Wraps `text` in quotation marks, shortened to fit in a message. */
+export function quoteText(text: string): string {
+  const excerpt = [...text.slice(0, 2 * MAX_QUOTE_LENGTH)].slice(0, MAX_QUOTE_LENGTH).join('');
+  return `“${excerpt === text ? text : `${excerpt.trimEnd()}…`}”`;
+}
+
+/** Returns NaN unless `text` is made of decimal digits. */
+export function parseWholeNumber(text: string): number {
+  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
 }

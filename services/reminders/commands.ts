@@ -14,7 +14,7 @@ import { selectRemindersById } from '../database/reminder-repository';
 import { selectSettings } from '../database/settings-repository';
 import { commitChanges, type Commit } from './commit';
 
-interface CompletionOptions {
+export interface CompletionOptions {
   /** The occurrence that the user saw. If it is stale, nothing changes. */
   fireTime?: number;
   endsSeries?: boolean;

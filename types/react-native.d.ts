@@ -1,0 +1,9 @@
+import type { NativeSyntheticEvent } from 'react-native';
+
+declare module 'react-native' {
+  /** Keyboard support that react-native-web forwards to the DOM. Native views ignore it. */
+  interface ViewProps {
+    inert?: boolean;
+    onKeyDownCapture?: (event: NativeSyntheticEvent<{ key: string }>) => void;
+  }
+}
