@@ -1,0 +1,17 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { AppText } from './AppText';
+
+export function FieldError({ message }: { message?: string }): ReactNode {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="detail" color="error">
+      {message}
+    </AppText>
+  );
+}
