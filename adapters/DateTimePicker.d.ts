@@ -1,0 +1,3 @@
+import type { UiDependencies } from '@/types/dependencies';
+
+export const DateTimePicker: UiDependencies['DateTimePicker'];

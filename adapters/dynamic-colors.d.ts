@@ -1,0 +1,3 @@
+import type { SystemAppearance } from '@/types/dependencies';
+
+export const getDynamicColors: SystemAppearance['getDynamicColors'];
