@@ -35,7 +35,7 @@ async function registerChannelAndCategory(): Promise<void> {
   await notifee.setNotificationCategories([{ id: CATEGORY_ID, actions: [...ACTIONS] }]);
 }
 
-async function createTrigger(alert: Alert): Promise<string> {
+async function createTrigger(alert: Alert): Promise<void> {
   const isAndroid = Platform.OS === 'android';
   const notification = isAndroid ? toAndroidNotification(alert) : toIosNotification(alert);
   const now = Date.now();
@@ -43,15 +43,21 @@ async function createTrigger(alert: Alert): Promise<string> {
     await notifee.displayNotification(notification);
     // On iOS the request with the same id has replaced the trigger.
     if (isAndroid) await notifee.cancelTriggerNotification(alert.notificationId);
-    return alert.notificationId;
+    return;
   }
-  const triggerTime = Math.max(alert.fireTime, now + MIN_TRIGGER_DELAY_MS);
-  return notifee.createTriggerNotification(notification, {
+  // iOS truncates to seconds, which would fire before `fireTime`.
+  const timestamp =
+    Math.ceil(Math.max(alert.fireTime, now + MIN_TRIGGER_DELAY_MS) / SECOND_MS) * SECOND_MS;
+  await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
-    // iOS truncates to seconds, which would fire before `fireTime`.
-    timestamp: Math.ceil(triggerTime / SECOND_MS) * SECOND_MS,
+    timestamp,
     alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
+  if (isAndroid || Date.now() < timestamp) return;
+  // The call outlasted MIN_TRIGGER_DELAY_MS, so the trigger has either fired or been discarded.
+  const displayed = await notifee.getDisplayedNotifications();
+  if (!displayed.some(({ id }) => id === notification.id))
+    await notifee.displayNotification(notification);
 }
 
 function getEventType({ type, detail }: Event): AlertEvent['type'] | undefined {
@@ -73,7 +79,8 @@ export function createScheduler(): Scheduler {
     async schedule(alert) {
       if (!isRegistered) await registerChannelAndCategory();
       isRegistered = true;
-      return createTrigger(alert);
+      await createTrigger(alert);
+      return alert.notificationId;
     },
     cancel: async (notificationId) => notifee.cancelTriggerNotification(notificationId),
     dismiss: async (notificationId) => notifee.cancelDisplayedNotification(notificationId),

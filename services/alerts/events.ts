@@ -4,7 +4,7 @@ import { logFailure } from '@/utils/log';
 import type { ServiceContext } from '../context';
 import { completeReminders, snoozeReminder } from '../reminders/commands';
 import { reconcileAlerts } from './reconcile';
-import { recordAccepted } from './state';
+import { recordDelivered } from './state';
 
 /** A lock-screen action has no UI in which to report a failed write, so a notification does. */
 function reportActionFailure(
@@ -28,7 +28,7 @@ function reportActionFailure(
 export async function handleAlertEvent(context: ServiceContext, event: AlertEvent): Promise<void> {
   const { type, alert } = event;
   const { reminderId, fireTime } = alert;
-  recordAccepted(context.reconciler, alert);
+  recordDelivered(context.reconciler, alert);
   if (type === 'open') {
     context.reconciler.acknowledgedUntil.set(reminderId, fireTime);
     context.openedAlert.setValue(alert);

@@ -24,6 +24,8 @@ export interface ReconcilerState {
   unscheduled: Map<string, Alert>;
   /** Alerts that left the plan before they fired. Undo moves them to `unscheduled`. */
   cancelled: Map<string, Alert>;
+  /** Alerts that are known to have fired. They are never created again. */
+  delivered: Map<string, Alert>;
   /** Ids of listed triggers whose OS alarm may be missing. */
   unverifiedIds: Set<string>;
   /** By `reminderId`, the time up to which the user has responded to notifications. */
@@ -38,6 +40,7 @@ export function createReconcilerState(): ReconcilerState {
     needsFullReschedule: false,
     unscheduled: new Map(),
     cancelled: new Map(),
+    delivered: new Map(),
     unverifiedIds: new Set(),
     acknowledgedUntil: new Map(),
   };
@@ -74,7 +77,11 @@ export function recordUndo(state: ReconcilerState, changes: ReminderChange[]): v
   }
 }
 
-/** Records that the scheduler holds the alert or has delivered it. */
+export function recordDelivered(state: ReconcilerState, alert: Alert): void {
+  state.delivered.set(alert.notificationId, alert);
+}
+
+/** Records that the scheduler holds a trigger for the alert. */
 export function recordAccepted(state: ReconcilerState, { notificationId }: Alert): void {
   state.unscheduled.delete(notificationId);
   state.cancelled.delete(notificationId);
@@ -86,9 +93,20 @@ export function recordCancelled(state: ReconcilerState, alert: Alert): void {
   state.cancelled.set(alert.notificationId, alert);
 }
 
-/** Drops the cancelled alerts that no undo can make late. */
-export function pruneCancelled(state: ReconcilerState, now: number): void {
-  for (const [notificationId, { fireTime }] of state.cancelled) {
-    if (Math.abs(fireTime - now) > LATE_ALERT_WINDOW_MS) state.cancelled.delete(notificationId);
+/** Drops the records of alerts that can no longer be planned as late. */
+export function pruneRecords({ cancelled, delivered }: ReconcilerState, now: number): void {
+  for (const alerts of [cancelled, delivered]) {
+    for (const [notificationId, { fireTime }] of alerts) {
+      if (Math.abs(fireTime - now) > LATE_ALERT_WINDOW_MS) alerts.delete(notificationId);
+    }
   }
+}
+
+/** Whether the alert has fired, or asks the user to open the app and they have done so since. */
+export function isFulfilled(
+  state: ReconcilerState,
+  { notificationId, reminderId, fireTime }: Alert,
+): boolean {
+  const openedAt = state.acknowledgedUntil.get(null) ?? -Infinity;
+  return state.delivered.has(notificationId) || (reminderId === null && fireTime <= openedAt);
 }

@@ -7,7 +7,13 @@ import { indexById } from '@/utils/records';
 
 import type { ServiceContext } from '../context';
 import { selectAlertCandidates } from '../database/reminder-repository';
-import { pruneCancelled, recordAccepted, recordCancelled } from './state';
+import {
+  isFulfilled,
+  pruneRecords,
+  recordAccepted,
+  recordCancelled,
+  recordDelivered,
+} from './state';
 
 /** A trigger this close to its fire time may be firing, so replacing it could alert twice. */
 export const FIRING_WINDOW_MS = 5 * SECOND_MS;
@@ -49,8 +55,9 @@ async function readSnapshot({
   const { pending, displayed } = await scheduler.listScheduled();
   // Read after the lists, so a fire time after `now` that is not listed cannot have fired.
   const now = Date.now();
-  for (const alert of [...pending, ...displayed]) recordAccepted(reconciler, alert);
-  pruneCancelled(reconciler, now);
+  pruneRecords(reconciler, now);
+  for (const alert of pending) recordAccepted(reconciler, alert);
+  for (const alert of displayed) recordDelivered(reconciler, alert);
   if (reconciler.needsFullReschedule) {
     reconciler.needsFullReschedule = false;
     reconciler.unverifiedIds = new Set(pending.map(({ notificationId }) => notificationId));
@@ -64,8 +71,8 @@ async function readSnapshot({
       selectAlertCandidates(connection, { ids, now, limit: triggerLimit }),
     ),
   );
-  const planned = indexAlerts(planAlerts({ reminders, undelivered, triggerLimit, now }));
-  for (const { notificationId } of displayed) planned.delete(notificationId);
+  const alerts = planAlerts({ reminders, undelivered, triggerLimit, now });
+  const planned = indexAlerts(alerts.filter((alert) => !isFulfilled(reconciler, alert)));
 
   return {
     listedAt,
@@ -107,6 +114,7 @@ export async function synchronizeScheduler(
   /** Returns whether the scheduler holds a trigger for `alert` afterwards. */
   async function ensureTrigger(alert: Alert): Promise<boolean> {
     const { notificationId, fireTime } = alert;
+    if (isFulfilled(reconciler, alert)) return true;
     const listedAlert = pending.get(notificationId);
     if (!listedAlert) {
       reconciler.unscheduled.set(notificationId, alert);
