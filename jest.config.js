@@ -7,6 +7,7 @@ function createPlatformProject(platform, otherPlatform) {
     preset: `jest-expo/${platform}`,
     moduleNameMapper,
     testMatch: ['<rootDir>/test/{adapters,screens,simulation}/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/screens/native-mocks.ts'],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     transformIgnorePatterns: [
       'node_modules/(?!(@?react-native|@?expo|@shopify|@nkzw|standard-navigation))',

@@ -80,7 +80,7 @@ export async function selectCountsDueBefore(
   const { where, parameters } = buildWhereClause(filter);
   const rows = await connection.selectRows<{ rowCount: number }>(
     `SELECT (SELECT count(*) FROM reminders ${where} AND dueAt < boundary.value) AS rowCount
-     FROM json_each(?) AS boundary ORDER BY boundary.key`,
+     FROM json_each(?) AS boundary ORDER BY boundary.rowid`,
     [...parameters, JSON.stringify(boundaries)],
   );
   return rows.map(({ rowCount }) => rowCount);

@@ -103,8 +103,9 @@ export class Oracle {
     this.setFields(id, previousState);
     for (const fireTime of listFireTimes(previousState, now - 86_400_000, now)) {
       const key = `${id}:${fireTime}`;
-      if (fireTime > changeTime || this.expectations.has(key))
-        this.expectations.set(key, { id, fireTime, owedFrom: now });
+      const original = this.expectations.get(key);
+      if (fireTime > changeTime || original)
+        this.expectations.set(key, { id, fireTime, owedFrom: now, original });
     }
   }
 }

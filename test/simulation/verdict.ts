@@ -36,24 +36,33 @@ function listInterruptionsAt({ interruptions }, time) {
   return interruptions.filter(({ start, end }) => start - TOLERANCE_MS <= time && time <= end);
 }
 
+function findLossCause(session, deliveryTimes, expectation) {
+  const { id, fireTime, owedFrom, original } = expectation;
+  const notificationId = `reminder:${id}:${fireTime}`;
+  const { cause, mayBeLost } = computeDeadline(session, expectation);
+  if (mayBeLost) return cause;
+  if (session.phone.system.discarded.has(notificationId)) return 'display limit';
+  if (isCoveredByOverflow(session, deliveryTimes, fireTime)) return 'trigger limit';
+  if (
+    listInterruptionsAt(session, owedFrom).some(({ triggerIds }) => !triggerIds.has(notificationId))
+  )
+    return 'process death';
+  // An undo does not bring back an alert that was already gone before the undone change.
+  return original && findLossCause(session, deliveryTimes, original);
+}
+
 /** Returns "onTime", "withdrawn", "lost", "late", or the cause of an exception. */
 function judgeExpectation(session, deliveryTimes, expectation) {
   const { id, fireTime, owedFrom } = expectation;
   const notificationId = `reminder:${id}:${fireTime}`;
   const [time] = deliveryTimes.get(notificationId) ?? [];
   if (time <= owedFrom + TOLERANCE_MS) return 'onTime';
-  const { deadline, cause, mayBeLost } = computeDeadline(session, expectation);
+  const { deadline, cause } = computeDeadline(session, expectation);
   if (time !== undefined) return time <= deadline ? cause : 'late';
 
   if (session.oracle.listValidity(id, fireTime, owedFrom, deadline).includes(false))
     return 'withdrawn';
-  if (mayBeLost) return cause;
-  if (session.phone.system.discarded.has(notificationId)) return 'display limit';
-  if (isCoveredByOverflow(session, deliveryTimes, fireTime)) return 'trigger limit';
-  const wasInterrupted = listInterruptionsAt(session, owedFrom).some(
-    ({ triggerIds }) => !triggerIds.has(notificationId),
-  );
-  return wasInterrupted ? 'process death' : 'lost';
+  return findLossCause(session, deliveryTimes, expectation) ?? 'lost';
 }
 
 /** Whether the alert came early, for a past time, or after its completion or deletion. */
