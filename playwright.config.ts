@@ -4,6 +4,11 @@ import { findChromium } from './scripts/chromium';
 
 const PORT = 4173;
 
+export const webServer = {
+  command: `sirv dev/dist --single --dev --quiet --port ${PORT}`,
+  port: PORT,
+};
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -20,5 +25,5 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `sirv dev/dist --single --dev --quiet --port ${PORT}`, port: PORT },
+  webServer,
 });

@@ -7,7 +7,7 @@ import { readClock } from '@/services/context';
 
 import type { DevControls } from './controls';
 import { regionalSettings } from './stand-ins/browser';
-import { advanceClockTo, clockOffset, simulateForeground } from './stand-ins/clock';
+import { clockOffset, simulateForeground } from './stand-ins/clock';
 
 const LISTED_ALERT_COUNT = 8;
 const PURCHASE_OUTCOMES: FakeOutcome[] = ['purchased', 'cancelled', 'pending', 'unavailable'];
@@ -64,7 +64,10 @@ function PanelContent({ controls }: { controls: DevControls }): ReactNode {
           </li>
         ))}
       </ol>
-      <button disabled={!nextAlert} onClick={() => nextAlert && advanceClockTo(nextAlert.fireTime)}>
+      <button
+        disabled={!nextAlert}
+        onClick={() => nextAlert && controls.advanceClockTo(nextAlert.fireTime)}
+      >
         Fire next alert
       </button>
       {offsetMs > 0 && (
@@ -75,7 +78,7 @@ function PanelContent({ controls }: { controls: DevControls }): ReactNode {
 
       <h2>Data</h2>
       <button onClick={controls.loadSamples}>Load sample data</button>
-      <button onClick={() => controls.loadGenerated(10_000)}>Generate 10,000</button>
+      <button onClick={() => controls.loadGenerated(10_000, -6)}>Generate 10,000</button>
 
       <h2>Phone</h2>
       <Toggle
@@ -105,7 +108,7 @@ function PanelContent({ controls }: { controls: DevControls }): ReactNode {
       <Toggle
         label="24 h clock"
         isOn={regional.uses24HourClock}
-        onChange={(isOn) => regionalSettings.setValue({ ...regional, uses24HourClock: isOn })}
+        onChange={(isOn) => controls.setRegionalSettings({ uses24HourClock: isOn })}
       />
 
       <h2>Store</h2>

@@ -11,7 +11,6 @@ const IMAGES = [
   { name: 'icon', size: 1024, scale: 0.68, color: light.onPrimary, background: light.primary },
   { name: 'adaptive-icon', size: 1024, scale: 0.48, color: light.onPrimary },
   { name: 'notification-icon', size: 96, scale: 1, color: light.onPrimary },
-  { name: '../dev/public/favicon', size: 64, scale: 1, color: light.primary },
   { name: 'splash-light', size: 1024, scale: 1, color: light.primary },
   { name: 'splash-dark', size: 1024, scale: 1, color: dark.primary },
 ];

@@ -16,8 +16,8 @@ const TITLES = [
 ];
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-/** 80% are active. Of those, a fifth repeat daily and a tenth are overdue. */
-export function generateBackup(count: number, clock: SampleClock): Backup {
+/** 80% are active. A fifth of those repeat daily. They span 60 days from `firstDayOffset`. */
+export function generateBackup(count: number, clock: SampleClock, firstDayOffset: number): Backup {
   const reminders = Array.from({ length: count }, (_, index): Partial<Reminder> => {
     // A low-discrepancy sequence spreads the times evenly at every count.
     const fraction = (index * GOLDEN_RATIO) % 1;
@@ -36,7 +36,7 @@ export function generateBackup(count: number, clock: SampleClock): Backup {
     const activeIndex = index - Math.floor(index / 5);
     return {
       ...fields,
-      dueAt: getInstant(60 * fraction - 6),
+      dueAt: getInstant(firstDayOffset + 60 * fraction),
       repeatRule: activeIndex % 5 === 4 ? DAILY : null,
     };
   });

@@ -53,6 +53,10 @@ export class AppPage {
     );
   }
 
+  setRegionalSettings(fields) {
+    return this.page.evaluate((value) => window.devControls.setRegionalSettings(value), fields);
+  }
+
   executeSql(sql) {
     return this.page.evaluate(
       (script) =>
@@ -136,25 +140,36 @@ export class AppPage {
   }
 
   async getCenter(locator) {
-    await locator.tap({ trial: true });
+    await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
   }
 
+  /** The page's clock is paused so that exactly 200 ms pass between the taps on any machine. */
+  async doubleTap(locator) {
+    const { clock, touchscreen } = this.page;
+    const { x, y } = await this.getCenter(locator);
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+    await touchscreen.tap(x, y);
+    await this.readReminders();
+    await clock.runFor(200);
+    await touchscreen.tap(x, y);
+    await clock.resume();
+  }
+
   /** Sends real touch events. `whileHeld` runs before the finger lifts. */
   async dragByTouch(locator, deltaX, deltaY, whileHeld) {
-    await locator.hover();
-    const { x, y, width, height } = await locator.boundingBox();
+    const { x, y } = await this.getCenter(locator);
     const session = await this.page.context().newCDPSession(this.page);
     const stepCount = deltaX || deltaY ? 10 : 0;
     for (let step = 0; step <= stepCount; step++) {
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: [
-          { x: x + width / 2 + (deltaX * step) / 10, y: y + height / 2 + (deltaY * step) / 10 },
-        ],
+        touchPoints: [{ x: x + (deltaX * step) / 10, y: y + (deltaY * step) / 10 }],
       });
     }
+    // A finger that lifts while moving starts a fling, during which Chromium ignores the next tap.
+    await this.page.waitForTimeout(150);
     await whileHeld?.();
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
