@@ -74,11 +74,15 @@ async function readSnapshot({
   const alerts = planAlerts({ reminders, undelivered, triggerLimit, now });
   const planned = indexAlerts(alerts.filter((alert) => !isFulfilled(reconciler, alert)));
 
+  // Recorded before any call, so that an undo that commits during the calls finds these alerts.
+  const obsoleteAlerts = undelivered.filter(({ notificationId }) => !planned.has(notificationId));
+  for (const alert of obsoleteAlerts) recordCancelled(reconciler, alert);
+
   return {
     listedAt,
     pending: indexAlerts(pending),
     planned,
-    toCancel: undelivered.filter(({ notificationId }) => !planned.has(notificationId)),
+    toCancel: pending.filter(({ notificationId }) => !planned.has(notificationId)),
     toDismiss: selectAlertsToDismiss({
       displayed,
       reminders,
@@ -136,11 +140,8 @@ export async function synchronizeScheduler(
   }
 
   // Cancellations precede creations, so that the platform's trigger limit is never exceeded.
-  for (const alert of toCancel) {
-    const id = alert.notificationId;
-    if (!pending.has(id) || (await attemptCall('Scheduler.cancel', scheduler.cancel(id)))) {
-      recordCancelled(reconciler, alert);
-    }
+  for (const { notificationId } of toCancel) {
+    await attemptCall('Scheduler.cancel', scheduler.cancel(notificationId));
   }
   for (const { notificationId } of toDismiss) {
     await attemptCall('Scheduler.dismiss', scheduler.dismiss(notificationId));

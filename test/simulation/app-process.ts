@@ -1,4 +1,4 @@
-const ReactNative = require('react-native');
+const ReactNative = jest.requireActual('react-native');
 
 const { AppRegistry, DeviceEventEmitter, Platform } = ReactNative;
 const EVENT_NAME = 'app.notifee.notification-event';
@@ -15,10 +15,10 @@ jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((name, getTas
   if (name === EVENT_NAME) headlessTask = getTask();
 });
 
-const { default: notifee } = require('react-native-notify-kit');
+const { default: notifee } = jest.requireActual('react-native-notify-kit');
 
-const { createScheduler } = require('@/adapters/scheduler');
-const { startServices } = require('@/services/lifecycle');
+const { createScheduler } = jest.requireActual('@/adapters/scheduler');
+const { startServices } = jest.requireActual('@/services/lifecycle');
 
 /**
  * Starts the shipped services on the real adapter and the library's JavaScript. All of their

@@ -1,5 +1,7 @@
 import { resolveAlertProblem } from '@/services/alerts/problems';
+import { deleteReminders } from '@/services/reminders/commands';
 import { saveReminder } from '@/services/reminders/save';
+import { undoChanges } from '@/services/reminders/undo';
 
 import { buildReminder, buildReminders } from '../support/records';
 import { setUpScenario } from './scenario-support';
@@ -120,3 +122,19 @@ test('the headless task settles only after the snooze is scheduled', async () =>
 
   expectAlertTimes('10:00', '10:25');
 });
+
+test.each([5, 7, 9, 11, 3000])(
+  'Undo %i ms after deleting a reminder with a late alarm gives one alert',
+  async (undoDelayMs) => {
+    const { phone } = scenario;
+    phone.setExactAlarmPermission(false);
+    await importReminders(buildReminder('A', '10:00'));
+    await advanceTo('10:15');
+    const { groups } = await deleteReminders(phone.getServices(), ['A']);
+    await phone.clock.advanceTo(phone.clock.now + undoDelayMs);
+    await phone.runService(undoChanges, groups);
+    await advanceTo('12:00');
+
+    expect(phone.system.deliveries).toHaveLength(1);
+  },
+);

@@ -218,3 +218,23 @@ test('a Snooze that cannot be stored says so in a notification', async () => {
   expect([...scenario.phone.system.displayed.values()].at(-1).title).toBe('Couldn’t snooze “A”');
   expect(await readReminders()).toMatchObject([{ snoozedUntil: null }]);
 });
+
+test.each([0, 2, 4, 6, 8, 10])(
+  'Undo %i ms after a delete that races with the alert gives one alert',
+  async (undoDelayMs) => {
+    const { phone } = scenario;
+    for (let leadMs = 1; leadMs <= 10; leadMs++) {
+      const reminder = buildReminder(`Lead ${leadMs}`, parseTime('10:00') + leadMs * 60_000);
+      await importReminders(reminder);
+      await phone.clock.advanceTo(reminder.dueAt - leadMs);
+      const { groups } = await deleteReminders(phone.getServices(), [reminder.id]);
+      await phone.clock.advanceTo(phone.clock.now + undoDelayMs);
+      await phone.runService(undoChanges, groups);
+    }
+    await advanceTo('12:00');
+
+    expect(phone.system.deliveries.map(({ title }) => title)).toEqual(
+      Array.from({ length: 10 }, (_, index) => `Lead ${index + 1}`),
+    );
+  },
+);
