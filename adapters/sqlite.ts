@@ -1,15 +1,33 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
-import type { SqlConnection } from '@/types/database';
+import type { SqlConnection, SqlValue } from '@/types/database';
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('punctual.db');
+  // Reusing prepared statements halves the native calls per query. closeAsync finalizes them.
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function executePrepared<Row>(
+    sql: string,
+    parameters: SqlValue[],
+  ): Promise<SQLiteExecuteAsyncResult<Row>> {
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.set(sql, statement);
+    return statement.executeAsync<Row>(parameters);
+  }
+
   return {
     executeScript: (sql) => database.execAsync(sql),
     async executeStatement(sql, parameters) {
-      await database.runAsync(sql, parameters);
+      await executePrepared(sql, parameters);
     },
-    selectRows: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+    async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
+      return (await executePrepared<Row>(sql, parameters)).getAllAsync();
+    },
     close: () => database.closeAsync(),
   };
 }

@@ -1,16 +1,24 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
-import type { ServiceContext } from '@/services/context';
+import type { Resource, ServiceContext } from '@/services/context';
 
 /** Each query key starts with a `Resource`, and is fetched again when a commit changes it. */
 export function createQueryClient(services: ServiceContext): QueryClient {
+  // The default scheduler, setTimeout, delays each render by up to a frame.
+  notifyManager.setScheduler(queueMicrotask);
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { staleTime: Infinity, gcTime: 0, retry: false, networkMode: 'always' },
     },
   });
   services.changedResources.subscribe((resources) => {
-    for (const resource of resources) void queryClient.invalidateQueries({ queryKey: [resource] });
+    // The database runs queries in order, and the rows matter more than their counts.
+    for (const isPageQuery of [true, false]) {
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey: [resource, kind] }) =>
+          resources.includes(resource as Resource) && (kind === 'pages') === isPageQuery,
+      });
+    }
   });
   return queryClient;
 }

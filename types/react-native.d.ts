@@ -6,4 +6,9 @@ declare module 'react-native' {
     inert?: boolean;
     onKeyDownCapture?: (event: NativeSyntheticEvent<{ key: string }>) => void;
   }
+
+  interface ViewStyle {
+    /** Removes the content from a browser's focus order and keeps its layout. */
+    contentVisibility?: 'hidden';
+  }
 }

@@ -33,5 +33,5 @@ export function SectionPanel({ label, isVisible, children }: SectionPanelProps):
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
+  hidden: { transform: [{ translateX: '-300%' }], contentVisibility: 'hidden' },
 });

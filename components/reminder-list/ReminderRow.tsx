@@ -76,54 +76,53 @@ export const ReminderRow = memo(function ReminderRow({
       exit={exit}
       onSwipeChange={setSwipe}
       onAction={runAction}
+      testID={isActive ? 'reminder-row' : 'completed-row'}
+      style={[styles.card, !isActive && styles.compactCard, isSelected && styles.selectedCard]}
     >
-      <View
-        testID={isActive ? 'reminder-row' : 'completed-row'}
-        style={[styles.card, !isActive && styles.compactCard, isSelected && styles.selectedCard]}
+      <Touchable
+        label={null}
+        accessibilityActions={[
+          { name: 'toggle', label: toggleLabel },
+          { name: 'delete', label: 'Delete' },
+          ...(handlers.toggleSelection ? [{ name: 'select', label: 'Select' }] : []),
+        ]}
+        allowsRapidPresses={isSelecting}
+        style={[styles.body, !isActive && styles.compactBody]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => isBusy || (isSelecting ? toggleSelection() : openReminder(id))}
+        onLongPress={() => isBusy || toggleSelection()}
       >
-        <Touchable
-          label={null}
-          accessibilityActions={[
-            { name: 'toggle', label: toggleLabel },
-            { name: 'delete', label: 'Delete' },
-            ...(handlers.toggleSelection ? [{ name: 'select', label: 'Select' }] : []),
+        <View
+          style={[
+            isActive ? styles.bar : styles.compactBar,
+            { backgroundColor: isOverdue ? colors.error : accentColor },
           ]}
-          allowsRapidPresses={isSelecting}
-          style={[styles.body, !isActive && styles.compactBody]}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => isBusy || (isSelecting ? toggleSelection() : openReminder(id))}
-          onLongPress={() => isBusy || toggleSelection()}
-        >
-          <View
-            style={[
-              isActive ? styles.bar : styles.compactBar,
-              { backgroundColor: isOverdue ? colors.error : accentColor },
-            ]}
-          />
-          {'due' in labels ? (
-            <ActiveRowContent
-              reminder={reminder}
-              category={category}
-              labels={labels}
-              accentColor={accentColor}
-            />
-          ) : (
-            <CompletedRowContent title={title} category={category} labels={labels} />
-          )}
-        </Touchable>
-        <RowCheckbox
-          label={`${isSelecting ? 'Select' : toggleLabel} ${title}`}
-          isSelecting={isSelecting}
-          isChecked={isSelected ?? isActive === (exit === 'toggle')}
-          onPress={() => isBusy || (isSelecting ? toggleSelection() : runAction('toggle'))}
         />
-      </View>
+        {'due' in labels ? (
+          <ActiveRowContent
+            reminder={reminder}
+            category={category}
+            labels={labels}
+            accentColor={accentColor}
+          />
+        ) : (
+          <CompletedRowContent title={title} category={category} labels={labels} />
+        )}
+      </Touchable>
+      <RowCheckbox
+        label={`${isSelecting ? 'Select' : toggleLabel} ${title}`}
+        isSelecting={isSelecting}
+        isChecked={isSelected ?? isActive === (exit === 'toggle')}
+        onPress={() => isBusy || (isSelecting ? toggleSelection() : runAction('toggle'))}
+      />
     </SwipeContainer>
   );
 }, areRowPropsEqual);
 
 const useStyles = createStyleHook((colors) => ({
   card: {
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.sm,
     flexDirection: 'row',
     borderRadius: RADII.card,
     borderWidth: 1,

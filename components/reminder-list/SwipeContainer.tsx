@@ -6,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -16,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/spacing';
+import { MAX_CONTENT_WIDTH } from '@/constants/spacing';
 
 import { SWIPE_TILE_WIDTH, SwipeTile } from './SwipeTile';
 import { EXIT_DURATION_MS, type RowExit } from './use-row-exits';
@@ -26,13 +26,12 @@ const SCROLL_DISTANCE = 10;
 const RETURN_TIMING = { duration: 150 };
 const EXIT_TIMING = { duration: EXIT_DURATION_MS, easing: Easing.in(Easing.quad) };
 
-interface SwipeContainerProps {
+interface SwipeContainerProps extends ViewProps {
   isEnabled: boolean;
   toggleLabel: string;
   /** The action that the drag currently reveals. */
   swipe?: RowExit;
   exit?: RowExit;
-  children: ReactNode;
   /** Must be stable, because the gesture is configured again when it changes. */
   onSwipeChange(swipe: RowExit | undefined): void;
   onAction(action: RowExit): Promise<void>;
@@ -44,9 +43,10 @@ export function SwipeContainer({
   toggleLabel,
   swipe,
   exit,
-  children,
+  style,
   onSwipeChange,
   onAction,
+  ...viewProps
 }: SwipeContainerProps): ReactNode {
   const offset = useSharedValue(0);
   const [release, setRelease] = useState<{ isPastTile: boolean }>();
@@ -95,15 +95,11 @@ export function SwipeContainer({
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <View style={styles.container}>
+    <>
       {swipe && <SwipeTile action={swipe} toggleLabel={toggleLabel} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={animatedStyle}>{children}</Animated.View>
+        <Animated.View style={[style, animatedStyle]} {...viewProps} />
       </GestureDetector>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm, overflow: 'hidden' },
-});

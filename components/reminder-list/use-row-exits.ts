@@ -42,15 +42,16 @@ export function useRowExits(
 
   const runWithExit = useCallback<RunWithExit>(
     async (id, exit, command) => {
-      if (isMotionReduced) return void (await command());
       setExits((current) => ({ ...current, [id]: exit }));
-      setAnimationCount((count) => count + 1);
-      const animation = waitForDuration(EXIT_DURATION_MS);
+      if (isMotionReduced) setItems((current) => current.filter(({ key }) => key !== id));
+      else setAnimationCount((count) => count + 1);
+      const animation = waitForDuration(isMotionReduced ? 0 : EXIT_DURATION_MS);
       if (await command()) await Promise.all([animation, waitForQueries(queryClient)]);
 
       listRef.current?.prepareForLayoutAnimationRender();
       setExits(({ [id]: _finishedExit, ...remaining }) => remaining);
-      await waitForDuration(CELL_MOVE_DURATION_MS);
+      if (isMotionReduced) return;
+      await waitForDuration(2 * CELL_MOVE_DURATION_MS);
       setAnimationCount((count) => count - 1);
     },
     [isMotionReduced, listRef, queryClient],

@@ -2,9 +2,14 @@ import { execFileSync } from 'node:child_process';
 
 /** Runs a Node script offline, outside Jest's environment, and returns its standard output. */
 export function runScript(scriptPath, parameters) {
-  const { NODE_ENV: _nodeEnvironment, JEST_WORKER_ID: _workerId, ...environment } = process.env;
   return execFileSync(process.execPath, [scriptPath, ...parameters], {
-    env: { ...environment, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: undefined,
+      JEST_WORKER_ID: undefined,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { exportBackup, readBackup } from '@/services/backup/export';
 import { importBackup } from '@/services/backup/import';

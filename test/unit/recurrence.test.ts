@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeNextOccurrence, getAnchoredRule } from '@/domain/recurrence';
 import { toWallClock } from '@/utils/timezone';
