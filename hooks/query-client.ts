@@ -5,7 +5,7 @@ import type { Resource, ServiceContext } from '@/services/context';
 /** Each query key starts with a `Resource`, and is fetched again when a commit changes it. */
 export function createQueryClient(services: ServiceContext): QueryClient {
   // The default scheduler, setTimeout, delays each render by up to a frame.
-  notifyManager.setScheduler(queueMicrotask);
+  notifyManager.setScheduler((callback) => queueMicrotask(callback));
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { staleTime: Infinity, gcTime: 0, retry: false, networkMode: 'always' },
