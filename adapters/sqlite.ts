@@ -17,7 +17,14 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
   ): Promise<SQLiteExecuteAsyncResult<Row>> {
     const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
     statements.set(sql, statement);
-    return statement.executeAsync<Row>(parameters);
+    try {
+      return await statement.executeAsync<Row>(parameters);
+    } catch (error) {
+      // SQLite reports a statement's error again at its next reset, so it is not reused.
+      statements.delete(sql);
+      await statement.finalizeAsync();
+      throw error;
+    }
   }
 
   return {
