@@ -116,7 +116,8 @@ export const backupSchema = v.object({
       ? 'A newer version of Punctual made this file. Update the app to import it'
       : 'Unknown version',
   ),
-  exportedAt: instantSchema,
+  // A file whose instants are in seconds would otherwise import with every reminder due in 1970.
+  exportedAt: v.pipe(instantSchema, v.minValue(Date.UTC(1971, 0), INSTANT_MESSAGE)),
   reminders: v.array(reminderSchema),
   categories: v.array(categorySchema),
   tags: v.array(v.object({ id: idSchema, name: tagNameSchema })),

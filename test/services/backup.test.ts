@@ -175,6 +175,7 @@ test.each([
   ['dueAt: Use UTC milliseconds', changeSecondReminder({ dueAt: '2027-01-07T12:00' })],
   ['dueAt: Use UTC milliseconds', changeSecondReminder({ dueAt: '2027-02-30T12:00Z' })],
   ['dueAt: Use UTC milliseconds', changeSecondReminder({ dueAt: 1e18 })],
+  ['exportedAt: Use UTC milliseconds', JSON.stringify({ ...BACKUP, exportedAt: 1_799_313_300 })],
   ['timezone: Unknown time zone.', changeSecondReminder({ timezone: 'Mars/Olympus' })],
   [
     'completedAt: A completed reminder needs this time',
