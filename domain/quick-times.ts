@@ -6,7 +6,7 @@ import { advanceToWeekday } from './recurrence';
 
 const MONDAY = 1;
 
-export interface QuickTime {
+interface QuickTime {
   label: string;
   dueAt: number;
 }

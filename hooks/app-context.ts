@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { ServiceContext } from '@/services/context';
 import type { UiDependencies } from '@/types/dependencies';
 
-export interface AppContextValue {
+interface AppContextValue {
   services: ServiceContext;
   ui: UiDependencies;
 }

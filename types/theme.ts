@@ -23,7 +23,6 @@ export type ColorRole =
   | 'errorContainer'
   | 'onErrorContainer'
   | 'success'
-  | 'successContainer'
   | 'warningContainer'
   | 'onWarningContainer'
   | 'inverseSurface'

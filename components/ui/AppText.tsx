@@ -22,6 +22,6 @@ export function AppText({
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
-export const useTextColorStyles = createStyleHook((colors) =>
+const useTextColorStyles = createStyleHook((colors) =>
   Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
 );

@@ -16,7 +16,7 @@ import { commitChanges, type Commit } from './commit';
 export type Confirmation = 'pastTime' | 'dropRepeat';
 
 /** A new reminder has a whole draft. An edit has an `id` and only the fields that changed. */
-export type SaveRequest = { confirmations?: Confirmation[] } & (
+type SaveRequest = { confirmations?: Confirmation[] } & (
   { id?: undefined; fields: ReminderDraft } | { id: string; fields: Partial<ReminderDraft> }
 );
 

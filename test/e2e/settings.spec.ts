@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './app-page';
 
-const DARK_SURFACE = 'rgb(16, 19, 28)';
+const EXPECTED_DARK_BACKGROUND = 'rgb(16, 19, 28)';
 
 test('Acceptance check 12: Dark theme', async ({ app, page }) => {
   await app.open();
@@ -16,12 +16,21 @@ test('Acceptance check 12: Dark theme', async ({ app, page }) => {
 
   for (const name of ['Settings', 'Categories', 'Reminders']) {
     await app.tapTab(name);
-    await expect(page.getByRole('main').locator('..')).toHaveCSS('background-color', DARK_SURFACE);
+    await expect(page.getByRole('main').locator('..')).toHaveCSS(
+      'background-color',
+      EXPECTED_DARK_BACKGROUND,
+    );
   }
   await app.tapButtons('New reminder', /^Date/);
-  await expect(app.getDialog('Choose a date')).toHaveCSS('background-color', DARK_SURFACE);
+  await expect(app.getDialog('Choose a date')).toHaveCSS(
+    'background-color',
+    EXPECTED_DARK_BACKGROUND,
+  );
   await app.tapButtons('Cancel', /^Time/);
-  await expect(app.getDialog('Choose a time')).toHaveCSS('background-color', DARK_SURFACE);
+  await expect(app.getDialog('Choose a time')).toHaveCSS(
+    'background-color',
+    EXPECTED_DARK_BACKGROUND,
+  );
 });
 
 test('the snooze length is validated, and settings persist', async ({ app, page }) => {

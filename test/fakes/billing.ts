@@ -3,7 +3,7 @@ import { createStore } from '@/utils/store';
 
 export type FakeOutcome = 'purchased' | 'cancelled' | 'pending' | 'unavailable';
 
-export const FAKE_PRICE = '$4.99';
+const FAKE_PRICE = '$4.99';
 export const FAKE_TOKEN = 'fake-purchase-token';
 
 export class FakeBilling implements Billing {

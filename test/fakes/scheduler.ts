@@ -7,7 +7,7 @@ import type {
 } from '@/types/scheduler';
 import { createStore } from '@/utils/store';
 
-export interface FakeSchedulerState extends ScheduledAlerts {
+interface FakeSchedulerState extends ScheduledAlerts {
   permissions: AlertPermissions;
   isRejecting: boolean;
 }

@@ -69,7 +69,7 @@ export class AndroidSystem extends BaseSystem {
 
   /** A shutdown, a force-stop and a revocation all leave the stored triggers in place. */
   removeAlarms() {
-    for (const id of [...this.alarms.keys()]) this.cancelAlarm(id);
+    for (const id of [...this.alarms.keys()]) this.disarmTrigger(id);
   }
 
   /** Runs natively after a boot and after the exact-alarm permission is granted. */

@@ -23,7 +23,7 @@ export class BaseSystem {
   }
 
   setAlarm(id, time, callback) {
-    this.cancelAlarm(id);
+    this.disarmTrigger(id);
     const timer = this.clock.addTimer(time, () => {
       this.alarms.delete(id);
       callback();
@@ -31,13 +31,13 @@ export class BaseSystem {
     this.alarms.set(id, timer);
   }
 
-  cancelAlarm(id) {
+  disarmTrigger(id) {
     this.clock.removeTimer(this.alarms.get(id));
     this.alarms.delete(id);
   }
 
   removeTrigger(id) {
-    this.cancelAlarm(id);
+    this.disarmTrigger(id);
     this.triggers.delete(id);
   }
 

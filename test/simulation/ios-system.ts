@@ -37,7 +37,7 @@ export class IosSystem extends BaseSystem {
   }
 
   powerOff() {
-    for (const id of this.triggers.keys()) this.cancelAlarm(id);
+    for (const id of this.triggers.keys()) this.disarmTrigger(id);
   }
 
   powerOn() {

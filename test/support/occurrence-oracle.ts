@@ -1,7 +1,7 @@
 import { Temporal } from '@js-temporal/polyfill';
 
 /** Enumerates a series from its start by brute force. It shares no code with the app. */
-export function* enumerateOccurrences({ start, timezone, freq, interval, weekdays, anchorDay }) {
+function* enumerateOccurrences({ start, timezone, freq, interval, weekdays, anchorDay }) {
   const first = Temporal.Instant.fromEpochMilliseconds(start)
     .toZonedDateTimeISO(timezone)
     .toPlainDateTime();
