@@ -17,7 +17,7 @@ export function CategoryRow({ category }: { category?: Category }): ReactNode {
   const categoryId = category?.id ?? null;
   const activeCount = useReminderCount({ status: 'active', categoryId });
   const completedCount = useReminderCount({ status: 'completed', categoryId });
-  const detail = `${activeCount ?? '–'} active · ${completedCount ?? '–'} completed`;
+  const detail = `${activeCount ?? '–'} active · ${completedCount ?? '–'}\u00a0completed`;
 
   if (!category) return <GroupRow icon="inbox" label="None" detail={detail} />;
   return (

@@ -62,10 +62,8 @@ export function SelectionActions({
 
 const useStyles = createStyleHook((colors) => ({
   bar: {
-    position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
-    bottom: SPACING.lg,
+    marginHorizontal: SPACING.gutter,
+    marginVertical: SPACING.sm,
     borderRadius: RADII.dialog,
     borderWidth: 1,
     borderColor: colors.primary,

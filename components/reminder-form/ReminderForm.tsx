@@ -54,7 +54,7 @@ export function ReminderForm({
       {errors.form ? <Notice tone="error" message={errors.form} /> : null}
       <TextField
         label="Title"
-        placeholder="What do you need to remember?"
+        placeholder="Remind me to…"
         autoFocus={!reminder}
         enterKeyHint="done"
         value={draft.title}

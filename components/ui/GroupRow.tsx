@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ON_ACCENT_COLOR } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -9,6 +9,9 @@ import { Icon, type IconName } from './Icon';
 import { discStyles, IconDisc } from './IconDisc';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
+
+/** The window width, at normal text size, below which an icon would make long words break. */
+const MIN_WIDTH_WITH_ICON = 240;
 
 export interface GroupRowProps {
   icon: IconName;
@@ -32,15 +35,17 @@ export function GroupRow({
   isChecked,
   onPress,
 }: GroupRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const iconDisc = accentColor ? (
+    <View style={[discStyles.disc, { backgroundColor: accentColor }]}>
+      <Icon name={icon} tint={ON_ACCENT_COLOR} />
+    </View>
+  ) : (
+    <IconDisc icon={icon} tone="tonal" />
+  );
   const content = (
     <>
-      {accentColor ? (
-        <View style={[discStyles.disc, { backgroundColor: accentColor }]}>
-          <Icon name={icon} tint={ON_ACCENT_COLOR} />
-        </View>
-      ) : (
-        <IconDisc icon={icon} tone="tonal" />
-      )}
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && iconDisc}
       <View style={layout.fill}>
         <AppText>{label}</AppText>
         {detail ? (

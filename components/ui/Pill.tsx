@@ -45,6 +45,7 @@ export const usePillStyles = createStyleHook((colors) => ({
     minWidth: 48,
     maxWidth: '100%',
     minHeight: 36,
+    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,

@@ -18,7 +18,12 @@ export interface StateMessageProps {
 /** An empty or error state that fills its parent. */
 export function StateMessage({ icon, title, hint, action }: StateMessageProps): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      // With no control inside, a keyboard can scroll the message only if it takes the focus.
+      tabIndex={action ? undefined : 0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Icon name={icon} size={64} color="outline" />
       <AppText role="heading" variant="headline" style={layout.centeredText}>
         {title}

@@ -33,7 +33,9 @@ export function PickerCell({ text, isSelected, style, ...props }: PickerCellProp
       {...props}
     >
       <View style={[discStyles.disc, isSelected && { backgroundColor: colors.primary }]}>
-        <AppText color={isSelected ? 'onPrimary' : 'onSurface'}>{text}</AppText>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'onSurface'}>
+          {text}
+        </AppText>
       </View>
     </Touchable>
   );

@@ -10,7 +10,8 @@ import {
   parseTime,
 } from '../support/records';
 import { test } from './app-page';
-import { doubleTextSize, findLayoutFaults } from './layout-checks';
+import { findLayoutFaults } from './layout-checks';
+import { emulateDoubleTextSize } from './text-size';
 
 const OVERDUE_DAILY = buildReminder('Dose', '01-02 08:00', { repeatRule: DAILY });
 
@@ -138,9 +139,9 @@ test('the completion dialog fits 320 px, double text and a 120-character title',
 }) => {
   const title = 'W'.repeat(120);
   await page.setViewportSize({ width: 320, height: 568 });
+  await emulateDoubleTextSize(page);
   await app.open({ reminders: [{ ...OVERDUE_DAILY, title }] });
   await expect(app.rows).toHaveCount(1);
-  await page.evaluate(doubleTextSize);
   await app.tapCheckbox(`Complete ${title}`);
 
   for (const name of ['Done and schedule next', 'Mark done', 'Reschedule…']) {

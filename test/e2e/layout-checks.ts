@@ -1,4 +1,4 @@
-/** Runs in the page. Lists controls under 48 px and text that is cut off horizontally. */
+/** Runs in the page. Lists controls under 48 px, text that overflows and words that break. */
 export function findLayoutFaults() {
   const faults = [];
   const isExposed = (element) =>
@@ -21,16 +21,14 @@ export function findLayoutFaults() {
       .getBoundingClientRect();
     if (left < bounds.left - 1 || right > bounds.right + 1)
       faults.push(`"${text.textContent}" overflows`);
-  }
-  return faults;
-}
-
-/** Runs in the page. Doubles every font size and line height, as the system's text setting does. */
-export function doubleTextSize() {
-  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-    for (const property of ['fontSize', 'lineHeight']) {
-      if (style?.[property]?.endsWith('px'))
-        style[property] = `${2 * parseFloat(style[property])}px`;
+    const { firstChild } = text;
+    for (const { 0: word, index } of firstChild?.data?.matchAll(/\b[a-z]{2,14}\b/gi) ?? []) {
+      const range = new Range();
+      range.setStart(firstChild, index);
+      range.setEnd(firstChild, index + word.length);
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lineTops.size > 1) faults.push(`"${word}" breaks across lines`);
     }
   }
+  return faults;
 }

@@ -3,7 +3,8 @@ import axe from 'axe-core';
 
 import { parseTime } from '../support/records';
 import { test } from './app-page';
-import { doubleTextSize, findLayoutFaults } from './layout-checks';
+import { findLayoutFaults } from './layout-checks';
+import { emulateDoubleTextSize } from './text-size';
 
 /** Each tour calls `checkScreen` in every state that it passes through. */
 const TOURS = {
@@ -129,8 +130,8 @@ for (const { name, viewport } of LAYOUTS) {
         }) => {
           test.slow();
           await page.addInitScript(axe.source);
+          if (name === 'double-text') await emulateDoubleTextSize(page);
           await app.open();
-          if (name === 'double-text') await page.evaluate(doubleTextSize);
 
           await runTour(app, async (screenName) => {
             // Outlasts the row animations.
