@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { ServiceContext } from '@/services/context';
 import type { ListFilter, PageRange } from '@/services/database/list-repository';
 import {
   countReminders,
@@ -14,6 +15,7 @@ import {
   listReminderIds,
   listReminders,
   loadEditableReminder,
+  searchReminders,
   type EditableReminder,
 } from '@/services/reminders/queries';
 import type { Reminder } from '@/types/reminder';
@@ -38,16 +40,27 @@ function flattenPages({ pages }: InfiniteData<Reminder[]>): Reminder[] {
   return pages.flat();
 }
 
-export function useReminderPagesQuery(filter: ListFilter): UseInfiniteQueryResult<Reminder[]> {
+function usePagesQuery<Filter>(
+  filter: Filter,
+  loadPage: (services: ServiceContext, filter: Filter, range: PageRange) => Promise<Reminder[]>,
+): UseInfiniteQueryResult<Reminder[]> {
   const services = useServices();
   return useInfiniteQuery({
     queryKey: ['reminders', 'pages', filter],
-    queryFn: ({ pageParam }) => listReminders(services, filter, pageParam),
+    queryFn: ({ pageParam }) => loadPage(services, filter, pageParam),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: getNextRange,
     select: flattenPages,
     placeholderData: keepPreviousData,
   });
+}
+
+export function useReminderPagesQuery(filter: ListFilter): UseInfiniteQueryResult<Reminder[]> {
+  return usePagesQuery(filter, listReminders);
+}
+
+export function useSearchPagesQuery(searchText: string): UseInfiniteQueryResult<Reminder[]> {
+  return usePagesQuery(searchText, searchReminders);
 }
 
 export function useReminderCount(filter: ListFilter): number | undefined {

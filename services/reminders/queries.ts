@@ -26,6 +26,30 @@ export function listReminders(
   return database.read((connection) => selectReminderPage(connection, filter, range));
 }
 
+/** One page of the active matches followed by the completed ones. */
+export function searchReminders(
+  { database }: ServiceContext,
+  searchText: string,
+  range: PageRange,
+): Promise<Reminder[]> {
+  return database.read(async (connection) => {
+    const activeFilter: ListFilter = { status: 'active', searchText };
+    const active = await selectReminderPage(connection, activeFilter, range);
+    if (active.length === range.limit) return active;
+
+    const isPastActive = active.length === 0 && range.offset > 0;
+    const offset = isPastActive
+      ? range.offset - (await selectReminderCount(connection, activeFilter))
+      : 0;
+    const completed = await selectReminderPage(
+      connection,
+      { status: 'completed', searchText },
+      { offset, limit: range.limit - active.length },
+    );
+    return [...active, ...completed];
+  });
+}
+
 export function listReminderIds(
   { database }: ServiceContext,
   filter: ListFilter,

@@ -1,6 +1,6 @@
-import { listReminderIds } from '@/services/reminders/queries';
+import { searchReminders } from '@/services/reminders/queries';
 
-import { buildReminder } from '../support/records';
+import { buildReminder, buildReminders, NOW } from '../support/records';
 import { createTestServices } from '../support/services';
 
 const TEXTS = {
@@ -31,5 +31,22 @@ test.each([
     reminderTags: [{ reminderId: 'form', tagId: 'tag' }],
   });
 
-  expect(await listReminderIds(context, { status: 'active', searchText })).toEqual(expectedIds);
+  const matches = await searchReminders(context, searchText, { offset: 0, limit: 40 });
+  expect(matches.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('every page is a slice of the active matches followed by the completed ones', async () => {
+  const completed = [1, 2, 3, 4].map((age) =>
+    buildReminder(`Completed item ${age}`, '09:00', { completedAt: NOW - age }),
+  );
+  const matches = [...buildReminders(3), ...completed];
+  const context = await createTestServices({ reminders: [...matches, buildReminder('Other')] });
+
+  for (let offset = 0; offset <= matches.length; offset++) {
+    for (const limit of [1, 2, 3, 10]) {
+      expect(await searchReminders(context, 'item', { offset, limit })).toMatchObject(
+        matches.slice(offset, offset + limit),
+      );
+    }
+  }
 });
