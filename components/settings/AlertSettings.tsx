@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/hooks/app-context';
 import { useOverlays } from '@/hooks/overlay-provider';
 import { useStoredSettings } from '@/hooks/settings-queries';
-import { useAlertStatus } from '@/hooks/use-alert-status';
+import { useAlertPermissions } from '@/hooks/use-alert-status';
 import { savePreferences } from '@/services/settings';
 import type { AlertPermissions } from '@/types/scheduler';
 import { formatCount, parseWholeNumber } from '@/utils/text';
@@ -25,7 +25,7 @@ export function AlertSettings(): ReactNode {
   const services = useServices();
   const { openOverlay } = useOverlays();
   const { snoozeMinutes } = useStoredSettings();
-  const permissions = useAlertStatus((status) => status.permissions);
+  const permissions = useAlertPermissions();
 
   async function saveSnoozeMinutes(text: string): Promise<string | undefined> {
     const result = await savePreferences(services, { snoozeMinutes: parseWholeNumber(text) });
