@@ -84,7 +84,7 @@ const useStyles = createStyleHook((colors) => ({
     height: 72,
     textAlign: 'center',
     fontFamily: FONTS.regular,
-    fontSize: 40,
+    fontSize: 34,
     color: colors.onSurface,
     borderRadius: RADII.input,
     backgroundColor: colors.surfaceContainerHigh,
