@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
@@ -55,6 +56,16 @@ const changeSecondReminder = (fields) =>
   });
 const transformObjects = (transform) =>
   JSON.stringify(BACKUP, (_, value) => (value?.constructor === Object ? transform(value) : value));
+
+test('the example in the format documentation imports', async () => {
+  const [, example] = readFileSync('docs/backup-format.md', 'utf8').match(/```json(.+?)```/s);
+  const context = await createTestServices();
+
+  expect(await importFile(context, example)).toMatchObject({ status: 'imported', addedCount: 1 });
+  expect(await readReminders(context)).toMatchObject([
+    { dueAt: parseTime('01-31 09:00'), categoryId: 'bills', tagIds: ['home'] },
+  ]);
+});
 
 test('export then import gives identical records', async () => {
   const unit = fc.constantFrom(
