@@ -1,9 +1,9 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 
+import { useStoreValue } from '@/hooks/use-store-value';
+import { readClock } from '@/services/context';
 import type { FakeOutcome } from '@/test/fakes/billing';
 import { formatDateTime, formatDuration } from '@/utils/date-format';
-import type { Store } from '@/utils/store';
-import { readClock } from '@/services/context';
 
 import type { DevControls } from './controls';
 import { regionalSettings } from './stand-ins/browser';
@@ -12,10 +12,6 @@ import { clockOffset, simulateForeground } from './stand-ins/clock';
 const LISTED_ALERT_COUNT = 8;
 const PURCHASE_OUTCOMES: FakeOutcome[] = ['purchased', 'cancelled', 'pending', 'unavailable'];
 const wideWindowQuery = matchMedia('(min-width: 1100px)');
-
-function useStoreValue<Value>(store: Store<Value>): Value {
-  return useSyncExternalStore(store.subscribe, store.getValue);
-}
 
 function subscribeToWindowWidth(listener: () => void): () => void {
   wideWindowQuery.addEventListener('change', listener);

@@ -1,5 +1,6 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { useStoreValue } from '@/hooks/use-store-value';
 import type { FakeScheduler } from '@/test/fakes/scheduler';
 import { formatTime } from '@/utils/date-format';
 
@@ -7,10 +8,7 @@ import { getRegionalSettings } from './stand-ins/browser';
 
 /** Stands in for the phone's notification shade. */
 export function NotificationTray({ scheduler }: { scheduler: FakeScheduler }): ReactNode {
-  const displayed = useSyncExternalStore(
-    scheduler.state.subscribe,
-    () => scheduler.state.getValue().displayed,
-  );
+  const { displayed } = useStoreValue(scheduler.state);
   return (
     <div className="tray">
       {displayed.map((alert) => (

@@ -4,6 +4,7 @@ import { useEffect, useReducer } from 'react';
 import { MINUTE_MS } from '@/constants/time';
 import { readClock } from '@/services/context';
 import type { Clock } from '@/types/settings';
+import { floorToUnit } from '@/utils/wall-clock';
 
 import { useServices } from './app-context';
 import { useForegroundEffect } from './use-foreground';
@@ -15,7 +16,7 @@ export const [ClockProvider, useClock] = createContextHook<Clock>(() => {
 
   useForegroundEffect(refreshClock);
   useEffect(() => {
-    const nextMinute = clock.now + MINUTE_MS - (clock.now % MINUTE_MS);
+    const nextMinute = floorToUnit(clock.now, MINUTE_MS) + MINUTE_MS;
     const timer = setTimeout(refreshClock, nextMinute - Date.now());
     return () => clearTimeout(timer);
   }, [clock]);

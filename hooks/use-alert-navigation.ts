@@ -1,11 +1,12 @@
 import { router, useNavigationContainerRef } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { handleLaunchAlert } from '@/services/alerts/events';
 import type { Alert } from '@/types/scheduler';
 import { logFailure } from '@/utils/log';
 
 import { useServices } from './app-context';
+import { useStoreValue } from './use-store-value';
 
 /** Outlives the UI, which Android mounts again when it recreates the activity. */
 const navigatedAlerts = new WeakSet<Alert>();
@@ -18,7 +19,7 @@ export function openReminder(id: string): void {
 export function useAlertNavigation(): void {
   const services = useServices();
   const navigation = useNavigationContainerRef();
-  const alert = useSyncExternalStore(services.openedAlert.subscribe, services.openedAlert.getValue);
+  const alert = useStoreValue(services.openedAlert);
 
   useEffect(() => {
     handleLaunchAlert(services).catch((error) => logFailure('handleLaunchAlert', error));

@@ -9,7 +9,7 @@ import { logFailure } from '@/utils/log';
 
 import { announceSavedAlert } from '../alerts/save-feedback';
 import { useReminderActions } from '../reminder-list/use-reminder-actions';
-import { WRITE_FAILURE_ADVICE } from '../ui/toast';
+import { SAVE_FAILURE_MESSAGE } from '../ui/toast';
 import { PAST_TIME_CONFIRMATION, useDialogs, type ConfirmationRequest } from '../ui/use-dialogs';
 import { useDiscardGuard } from './use-discard-guard';
 import { useDraft, type UpdateDraft } from './use-draft';
@@ -92,7 +92,7 @@ export function useReminderForm({
       case 'notFound':
         return showErrors({ form: 'This reminder no longer exists.' });
       case undefined:
-        return showErrors({ form: `Couldn’t save. ${WRITE_FAILURE_ADVICE}` });
+        return showErrors({ form: SAVE_FAILURE_MESSAGE });
     }
   }
 

@@ -1,8 +1,9 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/constants/spacing';
 import { useOverlays } from '@/hooks/overlay-provider';
+import { useStoreValue } from '@/hooks/use-store-value';
 
 const GUARD_DURATION_MS = 350;
 
@@ -12,7 +13,7 @@ const GUARD_DURATION_MS = 350;
  */
 export function DoubleTapGuard(): ReactNode {
   const { guardedPageY } = useOverlays();
-  const pageY = useSyncExternalStore(guardedPageY.subscribe, guardedPageY.getValue);
+  const pageY = useStoreValue(guardedPageY);
 
   useEffect(() => {
     if (pageY === null) return;

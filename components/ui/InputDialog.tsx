@@ -7,7 +7,7 @@ import { logFailure } from '@/utils/log';
 import { Dialog } from './Dialog';
 import { DialogButtons } from './DialogButtons';
 import { TextField } from './TextField';
-import { WRITE_FAILURE_ADVICE } from './toast';
+import { SAVE_FAILURE_MESSAGE } from './toast';
 
 interface InputDialogProps extends Pick<TextInputProps, 'inputMode'> {
   title: string;
@@ -35,7 +35,7 @@ export function InputDialog({
     runExclusively(async () => {
       const message = await onSave(text).catch((cause) => {
         logFailure('InputDialog.onSave', cause);
-        return `Couldn’t save. ${WRITE_FAILURE_ADVICE}`;
+        return SAVE_FAILURE_MESSAGE;
       });
       if (message) setError(message);
       else onClose();

@@ -12,8 +12,8 @@ export interface ToastContent {
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
-export const WRITE_FAILURE_ADVICE =
-  'Nothing was changed. Check your phone’s free storage and try again.';
+const WRITE_FAILURE_ADVICE = 'Nothing was changed. Check your phone’s free storage and try again.';
+export const SAVE_FAILURE_MESSAGE = `Couldn’t save. ${WRITE_FAILURE_ADVICE}`;
 
 let visibleToast: ToastContent | null = null;
 
