@@ -5,6 +5,7 @@ import type { AlertStatus } from '@/services/alerts/state';
 import type { AlertPermissions } from '@/types/scheduler';
 
 import { useServices } from './app-context';
+import { useStoreValue } from './use-store-value';
 
 /** Returns null until the first reconciliation has finished. */
 export function useAlertStatus<Value>(selectValue: (status: AlertStatus) => Value): Value | null {
@@ -16,11 +17,13 @@ export function useAlertStatus<Value>(selectValue: (status: AlertStatus) => Valu
 }
 
 /** Does not wait for the first reconciliation, which creates every trigger again. */
-export function useAlertPermissions(): AlertPermissions | undefined {
-  const { scheduler } = useServices();
-  const { data: initialPermissions } = useQuery({
-    queryKey: ['settings', 'permissions'],
+export function useAlertPermissions(): AlertPermissions | null {
+  const { scheduler, alertStatus } = useServices();
+  const status = useStoreValue(alertStatus);
+  const { data: initialPermissions = null } = useQuery({
+    queryKey: ['permissions'],
     queryFn: () => scheduler.getPermissions(),
+    enabled: status === null,
   });
-  return useAlertStatus((status) => status.permissions) ?? initialPermissions;
+  return status ? status.permissions : initialPermissions;
 }
