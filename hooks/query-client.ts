@@ -2,7 +2,7 @@ import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Resource, ServiceContext } from '@/services/context';
 
-/** Each query key starts with a `Resource`, and is fetched again when a commit changes it. */
+/** A query whose key starts with a `Resource` is fetched again when a commit changes it. */
 export function createQueryClient(services: ServiceContext): QueryClient {
   // The default scheduler, setTimeout, delays each render by up to a frame.
   notifyManager.setScheduler((callback) => queueMicrotask(callback));
